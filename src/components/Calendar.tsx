@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import CalendarPicker, { type DayStyles } from 'react-native-calendar-picker';
+
+import { useDateFormat } from '@/i18n/useDateFormat';
+import { colors, radii, sizes, spacing, typography } from '@/theme/tokens';
+
+import { RoundIcon } from './Icon';
+
+/** The grid has fixed cells, so its text grows less than other text. */
+const MAX_FONT_SCALE = 1.2;
+
+interface CalendarProps {
+  width: number;
+  selectedDay: Date | null;
+  /** A day of the month to show first. Null shows the current month. */
+  initialMonth: Date | null;
+  onSelect: (day: Date) => void;
+}
+
+/** A themed, translated month grid. Its month and year titles each open a chooser. */
+export function Calendar({
+  width,
+  selectedDay,
+  initialMonth,
+  onSelect,
+}: CalendarProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { localize } = useDateFormat();
+  const { fontScale } = useWindowDimensions();
+  const [initialDate] = useState(() => initialMonth ?? new Date());
+
+  const yearStart = localize(initialDate).startOf('year');
+  const weekStart = yearStart.startOf('week');
+  const isChinese = i18n.language === 'zh';
+  const fontSize = typography.small.fontSize * Math.min(1, MAX_FONT_SCALE / fontScale);
+
+  return (
+    <CalendarPicker
+      width={width}
+      initialDate={initialDate}
+      selectedStartDate={selectedDay ?? undefined}
+      onDateChange={onSelect}
+      startFromMonday={weekStart.day() === 1}
+      weekdays={Array.from({ length: 7 }, (_, index) => weekStart.add(index, 'day').format('dd'))}
+      months={Array.from({ length: 12 }, (_, index) => yearStart.month(index).format('MMM'))}
+      selectMonthTitle={t('calendar.selectMonth')}
+      selectYearTitle={t('calendar.selectYear')}
+      previousComponent={
+        <View role="img" aria-label={t('calendar.previous')}>
+          <RoundIcon name="chevron-left" />
+        </View>
+      }
+      nextComponent={
+        <View role="img" aria-label={t('calendar.next')}>
+          <RoundIcon name="chevron-right" />
+        </View>
+      }
+      todayBackgroundColor={colors.tint}
+      textStyle={[styles.text, { fontSize }]}
+      todayTextStyle={styles.todayText}
+      selectedDayStyle={styles.selectedDay}
+      selectedDayTextStyle={styles.selectedDayText}
+      monthTitleStyle={styles.title}
+      yearTitleStyle={styles.title}
+      monthYearHeaderWrapperStyle={isChinese && styles.yearFirst}
+      dayLabelsWrapper={styles.weekdays}
+      customDatesStyles={getDayStyles}
+      customDayHeaderStyles={getWeekdayStyles}
+    />
+  );
+}
+
+function getDayStyles(): DayStyles {
+  return { containerStyle: styles.dayCell, style: styles.day };
+}
+
+function getWeekdayStyles(): DayStyles {
+  return { textStyle: styles.weekday };
+}
+
+const styles = StyleSheet.create({
+  text: { color: colors.text },
+  title: {
+    fontWeight: '700',
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.tint,
+    overflow: 'hidden',
+  },
+  yearFirst: { flexDirection: 'row-reverse' },
+  weekdays: { borderTopWidth: 0, borderBottomWidth: 0 },
+  weekday: { color: colors.textMuted },
+  dayCell: { height: sizes.touchTarget },
+  // The library fixes a day's width and height, but not its minimum size.
+  day: { minWidth: '100%', minHeight: '100%' },
+  todayText: { color: colors.accent, fontWeight: '700' },
+  selectedDay: { backgroundColor: colors.primaryFill },
+  selectedDayText: { color: colors.text },
+});

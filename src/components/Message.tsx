@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/theme/tokens';
+
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { RoundIcon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface MessageProps {
+  icon: IconName;
+  tone?: Tone;
+  title?: string;
+  message?: string;
+}
+
+/** A round icon above a centered title and explanation. */
+export function Message({ icon, tone, title, message }: MessageProps): ReactElement {
+  return (
+    <View style={styles.message}>
+      <View style={styles.icon}>
+        <RoundIcon name={icon} tone={tone} diameter={68} />
+      </View>
+      {title !== undefined && (
+        <Text variant="title" role="heading" isCentered>
+          {title}
+        </Text>
+      )}
+      {message !== undefined && (
+        <Text variant="small" color="textMuted" isCentered>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** An empty or failed state, with the action that leads out of it. */
+export function MessageCard({
+  action,
+  ...props
+}: MessageProps & { action: ButtonProps }): ReactElement {
+  return (
+    <Card contentStyle={styles.cardContent}>
+      <Message {...props} />
+      <Button {...action} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: spacing.sm },
+  icon: { alignItems: 'center', marginBottom: spacing.xs },
+  cardContent: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxl, gap: spacing.xl },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+import { CARD_SURFACE } from './Card';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" style={styles.track}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            label={getLabel(value)}
+            aria-checked={isSelected}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text variant="smallStrong" color={isSelected ? 'text' : 'textMuted'} isCentered>
+              {getLabel(value)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const TRACK_PADDING = 2;
+
+const styles = StyleSheet.create({
+  track: {
+    ...CARD_SURFACE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: radii.control,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: '25%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control - TRACK_PADDING,
+  },
+  selectedSegment: { backgroundColor: colors.primaryFill },
+});
