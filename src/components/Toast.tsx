@@ -47,6 +47,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         <Snackbar
           // A new key restarts the timeout when one toast replaces another.
           key={toast.id}
+          testID="toast"
           visible={isVisible}
           duration={durationMs}
           onDismiss={() => setIsVisible(false)}

@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { deviceServices } from '@/services/deviceServices';
+
+registerApp(deviceServices);

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Figure } from '@/components/Figure';
+import { Text } from '@/components/Text';
+import { formatMoney } from '@/lib/money';
+import { groupByStatus, sumOrders, type OrderListName } from '@/lib/orders';
+import { useList } from '@/stores/ledgerContext';
+import { spacing } from '@/theme/tokens';
+
+import { STATUS_APPEARANCE } from '../orders/StatusBadge';
+import { HomeCard } from './HomeCard';
+
+export function OrdersCard({ listName }: { listName: OrderListName }): ReactElement {
+  const { t } = useTranslation();
+  const { records } = useList(listName);
+  const open = useMemo(() => sumOrders(groupByStatus(records).open), [records]);
+
+  const isOnGradient = listName === 'shipments';
+  const openCount = t(`${listName}.openCount`, { value: open.count });
+  const totalLabel = t(`${listName}.openTotal`);
+  const total = formatMoney(open.totalCents);
+
+  return (
+    <HomeCard
+      listName={listName}
+      isOnGradient={isOnGradient}
+      footerLabel={`${openCount}, ${totalLabel} ${total}`}
+    >
+      <View style={styles.footer}>
+        <Badge
+          {...STATUS_APPEARANCE[open.count > 0 ? 'open' : 'closed']}
+          label={openCount}
+          isOnGradient={isOnGradient}
+        />
+        <View style={styles.total}>
+          <Text variant="small" color={isOnGradient ? 'text' : 'textMuted'}>
+            {totalLabel}
+          </Text>
+          <Figure variant="title">{total}</Figure>
+        </View>
+      </View>
+    </HomeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+});

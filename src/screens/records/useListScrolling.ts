@@ -1,0 +1,49 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type RefObject } from 'react';
+
+import type { LastSave } from '@/navigation/routes';
+
+import { getItemKey, type ListItem } from './RecordList';
+
+export interface ListScrollingOptions {
+  items: ListItem[];
+  /** Identifies the selected filter. */
+  filterKey: string | null;
+  lastSave: LastSave | undefined;
+  onShowAll: () => void;
+}
+
+/**
+ * Returns the ref for a list that starts at the top under each filter and shows the record that a
+ * form has just saved, calling `onShowAll` first if the filter hides that record.
+ */
+export function useListScrolling({
+  items,
+  filterKey,
+  lastSave,
+  onShowAll,
+}: ListScrollingOptions): RefObject<FlashListRef<ListItem> | null> {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const handledSaveRef = useRef(lastSave);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
+  useEffect(() => {
+    if (!lastSave || lastSave === handledSaveRef.current) return;
+    const index = items.findIndex((item) => getItemKey(item) === lastSave.id);
+    // This effect runs again with the unfiltered items.
+    if (index === -1) return onShowAll();
+
+    handledSaveRef.current = lastSave;
+    const list = listRef.current;
+    if (!list) return;
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (endIndex >= 0 && (index < startIndex || index > endIndex)) {
+      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+  }, [items, lastSave, onShowAll]);
+
+  return listRef;
+}
