@@ -15,6 +15,16 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+/**
+ * Metro resolves Gesture Handler to its source. Jest would take the compiled files, in which the
+ * worklets plugin does not recognize the gesture callbacks.
+ */
+const GESTURE_HANDLER_SOURCES = {
+  '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+    'react-native-gesture-handler/src/components/$1',
+};
+
 function createScreenProject(platform) {
   return {
     displayName: platform,
@@ -26,7 +36,7 @@ function createScreenProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper,
+    moduleNameMapper: { ...moduleNameMapper, ...GESTURE_HANDLER_SOURCES },
   };
 }
 
