@@ -242,6 +242,8 @@ export const en = {
     amountInvalid: 'Enter an amount, such as 12.50.',
     amountTooPrecise: 'Use at most 2 decimals.',
     amountAmbiguous: 'The comma is ambiguous. Write {{wholeReading}} or {{decimalReading}}.',
+    amountCommaUnclear:
+      'The comma is ambiguous. Write {{wholeReading}}, or use at most 2 decimals.',
     amountTooLarge: 'The maximum is {{maxAmount}}.',
     totalTooLarge: 'The total cannot exceed {{maxAmount}}. Lower the price or the quantity.',
     quantityInvalid: 'Enter a whole number from {{min, integer}} to {{max, integer}}.',

@@ -238,6 +238,7 @@ export const zh: Translations = {
     amountInvalid: '请输入金额，例如 12.50。',
     amountTooPrecise: '最多两位小数。',
     amountAmbiguous: '逗号有歧义，请写成 {{wholeReading}} 或 {{decimalReading}}。',
+    amountCommaUnclear: '逗号有歧义，请写成 {{wholeReading}}，或最多保留两位小数。',
     amountTooLarge: '金额最多为 {{maxAmount}}。',
     totalTooLarge: '总价不能超过 {{maxAmount}}，请调低单价或数量。',
     quantityInvalid: '请输入 {{min, integer}} 到 {{max, integer}} 的整数。',

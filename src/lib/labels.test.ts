@@ -33,6 +33,10 @@ describe('rankLabels', () => {
   it('omits an empty value', () => {
     expect(rankLabels(['', '', 'EMS'])).toMatchObject([{ text: 'EMS', count: 1 }]);
   });
+
+  it.each([' ', '\u200B', '\u202D\u202C'])('omits the invisible value %j', (value) => {
+    expect(rankLabels([value])).toEqual([]);
+  });
 });
 
 describe('suggestLabels', () => {

@@ -1,4 +1,4 @@
-import { normalizeForMatching } from './text';
+import { isBlank, normalizeForMatching } from './text';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -11,15 +11,14 @@ export interface Label {
   count: number;
 }
 
-/** Returns the distinct non-empty labels, most used first; ties keep the order of `values`. */
+/** Returns the distinct non-blank labels, most used first; ties keep the order of `values`. */
 export function rankLabels(values: string[]): Label[] {
   const spellingCounts = new Map<string, number>();
   for (const value of values) spellingCounts.set(value, (spellingCounts.get(value) ?? 0) + 1);
 
-  spellingCounts.delete('');
-
   const labels = new Map<string, Label>();
   for (const [spelling, count] of [...spellingCounts].sort((left, right) => right[1] - left[1])) {
+    if (isBlank(spelling)) continue;
     const key = normalizeForMatching(spelling);
     const label = labels.get(key) ?? { key, text: spelling.trim(), spellings: [], count: 0 };
     label.spellings.push(spelling);

@@ -73,6 +73,12 @@ describe('parseMoney', () => {
     });
   });
 
+  it('offers no decimal reading that would drop a digit', () => {
+    expect(parseMoney('2,485')).toEqual({
+      error: { code: 'amountCommaUnclear', wholeReading: '2485' },
+    });
+  });
+
   it.each(['12.345', '12.500', '.001', '0,125', '1234,567', '1,234.567'])(
     'rejects %j, which has three decimals',
     (input) => {

@@ -7,6 +7,7 @@ export type InputError =
   | { code: 'tooLong'; length: number; maxLength: number }
   | { code: 'amountInvalid' | 'amountTooPrecise' }
   | { code: 'amountAmbiguous'; wholeReading: string; decimalReading: string }
+  | { code: 'amountCommaUnclear'; wholeReading: string }
   | { code: 'amountTooLarge' | 'totalTooLarge'; maxAmount: string }
   | { code: 'quantityInvalid'; min: number; max: number }
   | { code: 'phoneInvalid'; minLength: number; maxLength: number }

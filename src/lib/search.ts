@@ -10,9 +10,13 @@ type RecordPredicate = (record: LedgerRecord) => boolean;
 /** Matches the name of an order or the tag of a saved text. */
 function createTextPredicate({ text }: SearchQuery): RecordPredicate {
   const searchKey = normalizeForMatching(text);
+  // Names and tags repeat, and normalizing them is most of the cost of a search.
+  const matchesByValue = new Map<string, boolean>();
   return (record) => {
     const value = 'wid' in record ? record.tag : getCounterpartyName(record);
-    return normalizeForMatching(value).includes(searchKey);
+    const isMatch = matchesByValue.get(value) ?? normalizeForMatching(value).includes(searchKey);
+    matchesByValue.set(value, isMatch);
+    return isMatch;
   };
 }
 

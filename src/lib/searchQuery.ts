@@ -1,7 +1,7 @@
 import { parseWholeNumber } from './integers';
 import type { InputError, ParseResult } from './parseResult';
 import type { ListName } from './records';
-import { isBlank } from './text';
+import { isBlank, normalizeForMatching } from './text';
 
 export type SearchFilter = 'name' | 'date' | 'quantity' | 'tag';
 
@@ -78,7 +78,7 @@ export function validateSearchDraft(draft: SearchDraft): SearchValidation {
       return { query: null };
     case 'name':
     case 'tag':
-      return { query: isBlank(draft.text) ? null : query };
+      return { query: normalizeForMatching(draft.text) === '' ? null : query };
     case 'date':
       return { query: draft.dateFrom || draft.dateTo ? query : null };
     case 'quantity':

@@ -33,9 +33,13 @@ export function insertNewestFirst<Item extends TimedRecord>(
   record: Item,
 ): Item[] {
   const entry = createSortEntry(record);
-  const index = sortedRecords.findIndex(
-    (other) => compareNewestFirst(entry, createSortEntry(other)) <= 0,
-  );
-  if (index === -1) return sortedRecords.concat(record);
-  return sortedRecords.slice(0, index).concat(record, sortedRecords.slice(index));
+  // Binary search for the first record that is not newer than `record`.
+  let low = 0;
+  let high = sortedRecords.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compareNewestFirst(entry, createSortEntry(sortedRecords[middle]!)) > 0) low = middle + 1;
+    else high = middle;
+  }
+  return sortedRecords.slice(0, low).concat(record, sortedRecords.slice(low));
 }

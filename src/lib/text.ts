@@ -1,7 +1,9 @@
 import type { ParseResult, RequiredErrorCode } from './parseResult';
 
 /** Zero-width and bidirectional control characters, which arrive with pasted text. */
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const INVISIBLE_RANGES = '\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF';
+const INVISIBLE_CHARACTERS = new RegExp(`[${INVISIBLE_RANGES}]`, 'g');
+export const VISIBLE_CHARACTER = new RegExp(`[^\\s${INVISIBLE_RANGES}]`);
 const FULL_WIDTH_CHARACTERS = /[\uFF01-\uFF5E]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
@@ -12,7 +14,7 @@ export function countCodePoints(text: string): number {
 }
 
 export function isBlank(text: string): boolean {
-  return text.replace(INVISIBLE_CHARACTERS, '').trim() === '';
+  return !VISIBLE_CHARACTER.test(text);
 }
 
 /**

@@ -26,16 +26,18 @@ export const EMPTY_LIST = { records: [], invalidEntries: [], loadFailure: null }
 
 function validateEntries<Name extends ListName>(name: Name, entries: unknown[]): StoredList<Name> {
   const schema = RECORD_SCHEMAS[name];
-  const recordsById = new Map<string, RecordOf<Name>>();
+  const ids = new Set<string>();
+  const records: RecordOf<Name>[] = [];
   const invalidEntries: unknown[] = [];
   for (const entry of entries) {
-    if (schema.validate(entry) && !recordsById.has(getRecordId(entry))) {
-      recordsById.set(getRecordId(entry), entry);
+    if (schema.validate(entry) && !ids.has(getRecordId(entry))) {
+      ids.add(getRecordId(entry));
+      records.push(entry);
     } else {
       invalidEntries.push(entry);
     }
   }
-  return { records: sortNewestFirst([...recordsById.values()]), invalidEntries, loadFailure: null };
+  return { records: sortNewestFirst(records), invalidEntries, loadFailure: null };
 }
 
 /** Never rejects: a list that cannot be read has a `loadFailure`. */
