@@ -4,12 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import CalendarPicker, { type DayStyles } from 'react-native-calendar-picker';
 
 import { useDateFormat } from '@/i18n/useDateFormat';
-import { colors, radii, sizes, spacing, typography } from '@/theme/tokens';
+import { colors, radii, spacing, typography } from '@/theme/tokens';
 
 import { RoundIcon } from './Icon';
 
 /** The grid has fixed cells, so its text grows less than other text. */
 const MAX_FONT_SCALE = 1.2;
+/** The library's cell width as a share of the calendar's width. */
+const CELL_WIDTH_RATIO = 50 / 375;
 
 interface CalendarProps {
   width: number;
@@ -34,7 +36,14 @@ export function Calendar({
   const yearStart = localize(initialDate).startOf('year');
   const weekStart = yearStart.startOf('week');
   const isChinese = i18n.language === 'zh';
-  const fontSize = typography.small.fontSize * Math.min(1, MAX_FONT_SCALE / fontScale);
+  const scaleCorrection = Math.min(1, MAX_FONT_SCALE / fontScale);
+  const fontSize = typography.small.fontSize * scaleCorrection;
+  const lineHeight = typography.small.lineHeight * scaleCorrection;
+  const getDayStyles = (): DayStyles => ({
+    containerStyle: { height: width * CELL_WIDTH_RATIO },
+    style: styles.day,
+    textStyle: styles.unpadded,
+  });
 
   return (
     <CalendarPicker
@@ -58,7 +67,7 @@ export function Calendar({
         </View>
       }
       todayBackgroundColor={colors.tint}
-      textStyle={[styles.text, { fontSize }]}
+      textStyle={[styles.text, { fontSize, lineHeight }]}
       todayTextStyle={styles.todayText}
       selectedDayStyle={styles.selectedDay}
       selectedDayTextStyle={styles.selectedDayText}
@@ -72,19 +81,17 @@ export function Calendar({
   );
 }
 
-function getDayStyles(): DayStyles {
-  return { containerStyle: styles.dayCell, style: styles.day };
-}
-
 function getWeekdayStyles(): DayStyles {
-  return { textStyle: styles.weekday };
+  return { textStyle: [styles.weekday, styles.unpadded] };
 }
 
 const styles = StyleSheet.create({
-  text: { color: colors.text },
+  // In the month and year choosers, the text itself is the touch target.
+  text: { color: colors.text, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+  unpadded: { paddingVertical: 0, paddingHorizontal: 0 },
   title: {
     fontWeight: '700',
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.tint,
     overflow: 'hidden',
@@ -92,7 +99,6 @@ const styles = StyleSheet.create({
   yearFirst: { flexDirection: 'row-reverse' },
   weekdays: { borderTopWidth: 0, borderBottomWidth: 0 },
   weekday: { color: colors.textMuted },
-  dayCell: { height: sizes.touchTarget },
   // The library fixes a day's width and height, but not its minimum size.
   day: { minWidth: '100%', minHeight: '100%' },
   todayText: { color: colors.accent, fontWeight: '700' },

@@ -9,7 +9,7 @@ import { RoundIcon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export interface MessageProps {
-  icon: IconName;
+  icon?: IconName;
   tone?: Tone;
   title?: string;
   message?: string;
@@ -19,9 +19,11 @@ export interface MessageProps {
 export function Message({ icon, tone, title, message }: MessageProps): ReactElement {
   return (
     <View style={styles.message}>
-      <View style={styles.icon}>
-        <RoundIcon name={icon} tone={tone} diameter={68} />
-      </View>
+      {icon && (
+        <View style={styles.icon}>
+          <RoundIcon name={icon} tone={tone} diameter={68} />
+        </View>
+      )}
       {title !== undefined && (
         <Text variant="title" role="heading" isCentered>
           {title}

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import { CARD_SURFACE } from './Card';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 2;
+const MIN_SEGMENT_WIDTH = 88;
+/** A list's filter never scrolls away, so its text grows less than the content's. */
+const MAX_FONT_SCALE = 1.3;
 
 interface SegmentedControlProps<Value> {
   values: readonly Value[];
@@ -20,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   getLabel,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
+  const flexBasis = MIN_SEGMENT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View role="radiogroup" style={styles.track}>
       {values.map((value) => {
@@ -31,9 +37,14 @@ export function SegmentedControl<Value extends string>({
             label={getLabel(value)}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selectedSegment]}
           >
-            <Text variant="smallStrong" color={isSelected ? 'text' : 'textMuted'} isCentered>
+            <Text
+              variant="smallStrong"
+              color={isSelected ? 'text' : 'textMuted'}
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {getLabel(value)}
             </Text>
           </Touchable>
@@ -42,8 +53,6 @@ export function SegmentedControl<Value extends string>({
     </View>
   );
 }
-
-const TRACK_PADDING = 2;
 
 const styles = StyleSheet.create({
   track: {
@@ -55,7 +64,6 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '25%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

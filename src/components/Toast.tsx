@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,29 +39,34 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     if (type === 'success') void impactAsync(ImpactFeedbackStyle.Light);
   }, []);
 
+  const hideToast = (): void => setIsVisible(false);
   const { icon, durationMs } = TOAST_TYPES[toast.type];
   return (
     <ToastContext value={showToast}>
       {children}
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.overlay}>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={[styles.container, { bottom: insets.bottom + sizes.bottomActions }]}
+      >
         <Snackbar
           // A new key restarts the timeout when one toast replaces another.
           key={toast.id}
           testID="toast"
           visible={isVisible}
           duration={durationMs}
-          onDismiss={() => setIsVisible(false)}
+          onDismiss={hideToast}
           accessibilityLiveRegion="none"
           wrapperStyle={styles.wrapper}
           style={[styles.toast, styles[toast.type]]}
           contentStyle={styles.contentMargins}
         >
-          <View style={styles.content}>
+          {/* Takes the tap, which could otherwise press a button that the toast hides. */}
+          <Pressable onPress={hideToast} style={styles.content}>
             <RoundIcon name={icon} tone={toast.type} diameter={36} />
             <Text variant="small" style={styles.message}>
               {toast.message}
             </Text>
-          </View>
+          </Pressable>
         </Snackbar>
       </KeyboardStickyView>
     </ToastContext>
@@ -74,12 +79,12 @@ export function useShowToast(): ShowToast {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  wrapper: { bottom: sizes.bottomActions },
+  container: { position: 'absolute', left: 0, right: 0 },
+  wrapper: { position: 'relative', paddingBottom: 0 },
   toast: { marginHorizontal: spacing.lg, borderWidth: 1, borderRadius: radii.card },
   success: { backgroundColor: colors.successSurface, borderColor: colors.successBorder },
   error: { backgroundColor: colors.errorSurface, borderColor: colors.errorBorder },
-  contentMargins: { marginVertical: spacing.md },
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  contentMargins: { marginVertical: 0, marginHorizontal: 0 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   message: { flex: 1 },
 });

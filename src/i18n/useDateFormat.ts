@@ -8,6 +8,7 @@ import type { Translations } from './en';
 
 type Instant = string | number | Date;
 type FormatName = keyof Translations['dates']['formats'];
+type DayFormatName = 'day' | 'shortDay';
 
 export interface DateFormat {
   /** Converts to a dayjs value in the chosen language. */
@@ -19,6 +20,8 @@ export interface DateFormat {
   formatDay(instant: Instant): string;
   /** `Today, 14:32` or `Jan 8, 14:32`, with the year if it is not the current one. */
   formatShortDateTime(instant: Instant): string;
+  /** Like `formatShortDateTime`, but never `Today` or `Yesterday`, so it fits in a sentence. */
+  formatAbsoluteDateTime(instant: Instant): string;
   /** `Sun, Jan 10, 2027 · 14:32` */
   formatFullDateTime(instant: Instant): string;
 }
@@ -33,22 +36,27 @@ export function useDateFormat(): DateFormat {
     localize(instant).format(t(`dates.formats.${formatName}`));
   const formatTime = (instant: Instant): string => dayjs(instant).format('HH:mm');
 
-  function formatRelativeDay(instant: Instant, formatName: 'day' | 'shortDay'): string {
-    if (today.isSame(instant, 'day')) return t('dates.today');
-    if (today.subtract(1, 'day').isSame(instant, 'day')) return t('dates.yesterday');
+  function formatAbsoluteDay(instant: Instant, formatName: DayFormatName): string {
     return formatAs(instant, today.isSame(instant, 'year') ? formatName : `${formatName}WithYear`);
   }
+
+  function formatRelativeDay(instant: Instant, formatName: DayFormatName): string {
+    if (today.isSame(instant, 'day')) return t('dates.today');
+    if (today.subtract(1, 'day').isSame(instant, 'day')) return t('dates.yesterday');
+    return formatAbsoluteDay(instant, formatName);
+  }
+
+  const appendTime = (day: string, instant: Instant): string =>
+    t('dates.dayAndTime', { day, time: formatTime(instant) });
 
   return {
     localize,
     formatAs,
     formatTime,
     formatDay: (instant) => formatRelativeDay(instant, 'day'),
-    formatShortDateTime: (instant) =>
-      t('dates.dayAndTime', {
-        day: formatRelativeDay(instant, 'shortDay'),
-        time: formatTime(instant),
-      }),
+    formatShortDateTime: (instant) => appendTime(formatRelativeDay(instant, 'shortDay'), instant),
+    formatAbsoluteDateTime: (instant) =>
+      appendTime(formatAbsoluteDay(instant, 'shortDay'), instant),
     formatFullDateTime: (instant) => `${formatAs(instant, 'dayWithYear')} · ${formatTime(instant)}`,
   };
 }

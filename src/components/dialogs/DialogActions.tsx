@@ -11,7 +11,7 @@ interface DialogActionsProps {
 /** A dialog's two equal buttons. */
 export function DialogActions({ secondary, primary }: DialogActionsProps): ReactElement {
   return (
-    <Columns minColumnWidth={126}>
+    <Columns minColumnWidth={116}>
       <Button variant="outline" {...secondary} />
       <Button {...primary} />
     </Columns>

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
@@ -6,7 +6,10 @@ import { colors, radii } from '@/theme/tokens';
 
 import { FieldMessage } from './FieldMessage';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'label' | 'error' | 'ref' | 'onFocus'
+> {
   label: string;
   isRequired?: boolean;
   error?: string;
@@ -22,8 +25,10 @@ export function TextField({
   error,
   hint,
   background = 'background',
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
       <TextInput
@@ -34,10 +39,15 @@ export function TextField({
         error={error !== undefined}
         keyboardAppearance="dark"
         autoComplete="off"
-        // Paper colors the focused label and outline alike; `primary` is too dark for small text.
+        // This also colors the focused label, for which `primary` has too little contrast.
         activeOutlineColor={colors.accent}
         selectionColor={colors.primary}
-        outlineStyle={styles.outline}
+        outlineStyle={[styles.outline, isFocused && !error && styles.focusedOutline]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         style={{ backgroundColor: colors[background] }}
         {...inputProps}
       />
@@ -48,4 +58,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
+  focusedOutline: { borderColor: colors.primary },
 });

@@ -8,13 +8,19 @@ interface SplitRowProps {
   end: ReactNode;
   /** The width, before font scaling, below which `end` moves to its own line. */
   minStartWidth?: number;
+  align?: 'center' | 'flex-start';
 }
 
 /** Two sides of one line. `start` gives way first, so an amount in `end` is never truncated. */
-export function SplitRow({ start, end, minStartWidth = 88 }: SplitRowProps): ReactElement {
+export function SplitRow({
+  start,
+  end,
+  minStartWidth = 88,
+  align = 'center',
+}: SplitRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { alignItems: align }]}>
       <View style={[styles.start, { flexBasis: minStartWidth * fontScale }]}>{start}</View>
       <View style={styles.end}>{end}</View>
     </View>
@@ -25,7 +31,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
     rowGap: spacing.xs,

@@ -35,26 +35,22 @@ export function OrdersCard({ listName }: { listName: OrderListName }): ReactElem
           label={openCount}
           isOnGradient={isOnGradient}
         />
-        <View style={styles.total}>
-          <Text variant="small" color={isOnGradient ? 'text' : 'textMuted'}>
-            {totalLabel}
-          </Text>
-          <Figure variant="title">{total}</Figure>
-        </View>
+        <Text variant="small" color={isOnGradient ? 'text' : 'textMuted'} style={styles.totalLabel}>
+          {totalLabel}
+        </Text>
+        <Figure variant="title">{total}</Figure>
       </View>
     </HomeCard>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  total: {
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
+  totalLabel: { flexGrow: 1, textAlign: 'right' },
 });

@@ -19,6 +19,7 @@ export function OrderHeroCard({ order }: { order: Order }): ReactElement {
     <View style={styles.glow}>
       <Gradient name="card" style={styles.card}>
         <SplitRow
+          align="flex-start"
           minStartWidth={120}
           start={
             <Text variant="subtitle" selectable>

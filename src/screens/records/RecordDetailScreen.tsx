@@ -15,10 +15,10 @@ import { ScreenHeader } from './ScreenHeader';
 
 function RecordHistory({ record }: { record: LedgerRecord }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortDateTime } = useDateFormat();
-  const parts = [t('records.created', { time: formatShortDateTime(record.createdAt) })];
+  const { formatAbsoluteDateTime } = useDateFormat();
+  const parts = [t('records.created', { time: formatAbsoluteDateTime(record.createdAt) })];
   if (record.updatedAt !== record.createdAt) {
-    parts.push(t('records.updated', { time: formatShortDateTime(record.updatedAt) }));
+    parts.push(t('records.updated', { time: formatAbsoluteDateTime(record.updatedAt) }));
   }
   return (
     <Text variant="caption" color="textMuted" isCentered>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { formatInteger } from '@/lib/integers';
 import type { Label } from '@/lib/labels';
 import { spacing } from '@/theme/tokens';
 
@@ -25,7 +24,8 @@ export function TagFilter({
 
   const renderChip = (key: string | null, text: string, count: number): ReactElement => (
     <Chip
-      label={`${text} ${formatInteger(count)}`}
+      label={text}
+      count={count}
       isSelected={key === selectedKey}
       onPress={() => onSelect(key)}
     />

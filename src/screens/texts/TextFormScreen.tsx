@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { createTextFormValues, textFormSchema, type TextFormValues } from '@/lib/forms/textForm';
 import { MAX_LENGTHS } from '@/lib/limits';
 import { countCodePoints } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useRecord } from '@/stores/ledgerContext';
+import { spacing } from '@/theme/tokens';
 
 import { FormTextField } from '../forms/FormTextField';
 import { FormTimeField } from '../forms/FormTimeField';
@@ -16,7 +17,7 @@ import { useRecordForm } from '../forms/useRecordForm';
 import { useRankedTags } from './useRankedTags';
 
 /** At this share of the window, the field and its count fit above the keyboard. */
-const BODY_HEIGHT_RATIO = 0.25;
+const BODY_HEIGHT_RATIO = 0.22;
 
 /** Has a fixed height and scrolls inside, however long the text is. */
 function BodyField(): ReactElement {
@@ -30,7 +31,7 @@ function BodyField(): ReactElement {
       label={t('texts.text')}
       isRequired
       hint={t('texts.characterCount', { length, maxLength: MAX_LENGTHS.text })}
-      contentStyle={{ height }}
+      contentStyle={[styles.body, { height }]}
     />
   );
 }
@@ -57,3 +58,8 @@ export function TextFormScreen({ route }: ScreenProps<'TextForm'>): ReactElement
     </RecordFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Margins, unlike padding, keep scrolled text from running into the label and the outline.
+  body: { marginVertical: spacing.md, paddingTop: 2, paddingBottom: 0 },
+});
