@@ -23,12 +23,23 @@
         overflow: hidden;
         background: #1c0c3d;
       }
+      /*
+       * As on a phone, a covered screen keeps its layout. With `display: none`, a list would
+       * measure each row as 0 high and mount them all.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* As on a phone: a multiline input grows with its text, and scroll bars take no space. */
       textarea {
         field-sizing: content;
       }
       * {
         scrollbar-width: none;
+      }
+      ::selection {
+        background: #7c3aed;
       }
     </style>
   </head>

@@ -38,6 +38,7 @@ const tapCalendarText =
 const swipeRow: Step = (app) => app.swipeRowLeft(app.getRows().nth(1));
 const holdRow: Step = (app) => app.holdRow(app.getRows().first());
 const toggleOverride: Step = (app) => app.page.getByRole('switch').first().click();
+const scrollToFirstSwitch: Step = (app) => app.page.getByRole('switch').first().hover();
 const scrollToLastSwitch: Step = (app) => app.page.getByRole('switch').last().hover();
 const scrollToCopy: Step = (app) => app.page.getByText(app.strings.orders.note).hover();
 const confirmDeleteAll: Step = (app) => app.confirmDeleteAll();
@@ -139,7 +140,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     undefined,
     ...openForm('shipments'),
     fillFields('Li Wei', '', '', '99999999.99', '2'),
-    scrollToLastSwitch,
+    scrollToFirstSwitch,
   ],
   'shipments-form-time': ['sample', ...openForm('shipments'), tapTime],
   'shipments-form-saving': ['slow-write', ...saveShipment],
