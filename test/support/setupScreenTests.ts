@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { cleanup } from '@testing-library/react-native';
 import { format } from 'node:util';
-import { NativeModules } from 'react-native';
+import { NativeModules, ScrollView } from 'react-native';
 import { setUpTests as setUpReanimated } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -24,6 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpReanimated();
+
+// The keyboard controller's mock is a plain ScrollView, which lacks this method of the real one.
+ScrollView.prototype.assureFocusedInputVisible = jest.fn();
 
 // On Android, the date-time picker requires these native modules as soon as it is imported.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {

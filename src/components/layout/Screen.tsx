@@ -1,6 +1,16 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme/tokens';
@@ -27,12 +37,17 @@ interface ScrollScreenProps extends ScreenProps {
   /** Buttons that stay at the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
   isCentered?: boolean;
+  /** Makes the content ignore touches. */
+  isLocked?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function ScrollScreen({
   header,
   footer,
   isCentered = false,
+  isLocked = false,
+  scrollRef,
   children,
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useSafeAreaInsets().bottom;
@@ -40,15 +55,18 @@ export function ScrollScreen({
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         contentContainerStyle={styles.scrollContent}
       >
         <View
+          collapsable={false}
           style={[
             styles.content,
             isCentered && styles.centeredContent,
+            isLocked && styles.lockedContent,
             !footer && { marginBottom: bottomInset },
           ]}
         >
@@ -77,6 +95,7 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
   centeredContent: { justifyContent: 'center', paddingBottom: '25%' },
+  lockedContent: { pointerEvents: 'none' },
   footer: { backgroundColor: colors.background, borderTopWidth: 1, borderColor: colors.border },
   footerButtons: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,20 +1,18 @@
-import { StackActions } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { ScrollScreen } from '@/components/layout/Screen';
-import { useShowToast } from '@/components/Toast';
 import { formatShortCode, type ListName, type RecordFields } from '@/lib/records';
-import { useAppNavigation, useGoBack, type LastSave } from '@/navigation/routes';
-import { useLedgerActions } from '@/stores/ledgerContext';
+import { useGoBack } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
 import { ScreenHeader } from '../records/ScreenHeader';
-import { useMutation } from '../records/useMutation';
 import { DiscardGuard } from './DiscardGuard';
+import { useSaveRecord } from './useSaveRecord';
 
 interface RecordFormScreenProps<
   Name extends ListName,
@@ -34,34 +32,20 @@ export function RecordFormScreen<Name extends ListName, Values extends FieldValu
   children,
 }: RecordFormScreenProps<Name, Values>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const showToast = useShowToast();
-  const { addRecord, updateRecord } = useLedgerActions();
-  const { isPending, runMutation } = useMutation('save');
-  const [lastSave, setLastSave] = useState<LastSave | null>(null);
-  const textPrefix: ListName = listName;
+  const { isSaving, isSaved, saveRecord } = useSaveRecord(listName, id);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  async function saveRecord(fields: RecordFields<Name>): Promise<void> {
-    if (id) await updateRecord(listName, id, fields);
-    setLastSave({ id: id ?? (await addRecord(listName, fields)) });
-    showToast('success', t(`${textPrefix}.saved`));
+  function submitForm(): Promise<void> {
+    // Focusing the first invalid field does not scroll to it if it already has the focus.
+    const revealError = (): void => scrollRef.current?.assureFocusedInputVisible();
+    return form.handleSubmit(saveRecord, revealError)();
   }
-
-  // Runs after the render that releases the discard guard.
-  useEffect(() => {
-    if (!lastSave) return;
-    // An edit has the detail screen between the form and its list or search results.
-    const listRoute = navigation.getState().routes.at(id ? -3 : -2);
-    if (listRoute) {
-      navigation.dispatch(StackActions.popTo(listRoute.name, { lastSave }, { merge: true }));
-    }
-  }, [navigation, id, lastSave]);
 
   const header = (
     <ScreenHeader
       exit="close"
-      title={t(id ? `${textPrefix}.editTitle` : `${textPrefix}.newTitle`)}
+      title={t(`${listName as ListName}.${id ? 'editTitle' : 'newTitle'}`)}
       subtitle={id && formatShortCode(id)}
     />
   );
@@ -74,9 +58,9 @@ export function RecordFormScreen<Name extends ListName, Values extends FieldValu
         style={styles.cancel}
       />
       <Button
-        label={t(isPending ? 'actions.saving' : 'actions.save')}
-        isBusy={isPending}
-        onPress={() => runMutation(form.handleSubmit(saveRecord))}
+        label={t(isSaving ? 'actions.saving' : 'actions.save')}
+        isBusy={isSaving}
+        onPress={submitForm}
         style={styles.save}
       />
     </View>
@@ -84,12 +68,10 @@ export function RecordFormScreen<Name extends ListName, Values extends FieldValu
 
   return (
     <FormProvider {...form}>
-      <ScrollScreen header={header} footer={footer}>
+      <ScrollScreen header={header} footer={footer} isLocked={isSaving} scrollRef={scrollRef}>
         {children}
       </ScrollScreen>
-      {!lastSave && (
-        <DiscardGuard hasUnsavedChanges={form.formState.isDirty} isSaving={isPending} />
-      )}
+      {!isSaved && <DiscardGuard hasUnsavedChanges={form.formState.isDirty} isSaving={isSaving} />}
     </FormProvider>
   );
 }
