@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import CalendarPicker, { type DayStyles } from 'react-native-calendar-picker';
 
+import { useToday } from '@/hooks/useToday';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { colors, radii, spacing, typography } from '@/theme/tokens';
 
@@ -12,6 +13,9 @@ import { RoundIcon } from './Icon';
 const MAX_FONT_SCALE = 1.2;
 /** The library's cell width as a share of the calendar's width. */
 const CELL_WIDTH_RATIO = 50 / 375;
+// Room for the longest month keeps the arrows still while the user pages through months.
+const MAX_WEEK_COUNT = 6;
+const HEADER_HEIGHT = 102;
 
 interface CalendarProps {
   width: number;
@@ -30,6 +34,7 @@ export function Calendar({
 }: CalendarProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { localize } = useDateFormat();
+  const today = useToday();
   const { fontScale } = useWindowDimensions();
   const [initialDate] = useState(() => initialMonth ?? new Date());
 
@@ -39,45 +44,48 @@ export function Calendar({
   const scaleCorrection = Math.min(1, MAX_FONT_SCALE / fontScale);
   const fontSize = typography.small.fontSize * scaleCorrection;
   const lineHeight = typography.small.lineHeight * scaleCorrection;
-  const getDayStyles = (): DayStyles => ({
-    containerStyle: { height: width * CELL_WIDTH_RATIO },
-    style: styles.day,
+  const cellSize = width * CELL_WIDTH_RATIO;
+  const getDayStyles = (day: Date): DayStyles => ({
+    containerStyle: { height: cellSize },
+    style: [styles.day, localize(day).isSame(today, 'day') && styles.today],
     textStyle: styles.unpadded,
   });
 
   return (
-    <CalendarPicker
-      width={width}
-      initialDate={initialDate}
-      selectedStartDate={selectedDay ?? undefined}
-      onDateChange={onSelect}
-      startFromMonday={weekStart.day() === 1}
-      weekdays={Array.from({ length: 7 }, (_, index) => weekStart.add(index, 'day').format('dd'))}
-      months={Array.from({ length: 12 }, (_, index) => yearStart.month(index).format('MMM'))}
-      selectMonthTitle={t('calendar.selectMonth')}
-      selectYearTitle={t('calendar.selectYear')}
-      previousComponent={
-        <View role="img" aria-label={t('calendar.previous')}>
-          <RoundIcon name="chevron-left" />
-        </View>
-      }
-      nextComponent={
-        <View role="img" aria-label={t('calendar.next')}>
-          <RoundIcon name="chevron-right" />
-        </View>
-      }
-      todayBackgroundColor={colors.tint}
-      textStyle={[styles.text, { fontSize, lineHeight }]}
-      todayTextStyle={styles.todayText}
-      selectedDayStyle={styles.selectedDay}
-      selectedDayTextStyle={styles.selectedDayText}
-      monthTitleStyle={styles.title}
-      yearTitleStyle={styles.title}
-      monthYearHeaderWrapperStyle={isChinese && styles.yearFirst}
-      dayLabelsWrapper={styles.weekdays}
-      customDatesStyles={getDayStyles}
-      customDayHeaderStyles={getWeekdayStyles}
-    />
+    <View style={{ minHeight: HEADER_HEIGHT + MAX_WEEK_COUNT * cellSize }}>
+      <CalendarPicker
+        width={width}
+        initialDate={initialDate}
+        selectedStartDate={selectedDay ?? undefined}
+        onDateChange={onSelect}
+        startFromMonday={weekStart.day() === 1}
+        weekdays={Array.from({ length: 7 }, (_, index) => weekStart.add(index, 'day').format('dd'))}
+        months={Array.from({ length: 12 }, (_, index) => yearStart.month(index).format('MMM'))}
+        selectMonthTitle={t('calendar.selectMonth')}
+        selectYearTitle={t('calendar.selectYear')}
+        previousComponent={
+          <View role="img" aria-label={t('calendar.previous')}>
+            <RoundIcon name="chevron-left" />
+          </View>
+        }
+        nextComponent={
+          <View role="img" aria-label={t('calendar.next')}>
+            <RoundIcon name="chevron-right" />
+          </View>
+        }
+        todayBackgroundColor={colors.transparent}
+        textStyle={[styles.text, { fontSize, lineHeight }]}
+        todayTextStyle={styles.todayText}
+        selectedDayStyle={styles.selectedDay}
+        selectedDayTextStyle={styles.selectedDayText}
+        monthTitleStyle={styles.title}
+        yearTitleStyle={styles.title}
+        monthYearHeaderWrapperStyle={isChinese && styles.yearFirst}
+        dayLabelsWrapper={styles.weekdays}
+        customDatesStyles={getDayStyles}
+        customDayHeaderStyles={getWeekdayStyles}
+      />
+    </View>
   );
 }
 
@@ -101,6 +109,7 @@ const styles = StyleSheet.create({
   weekday: { color: colors.textMuted },
   // The library fixes a day's width and height, but not its minimum size.
   day: { minWidth: '100%', minHeight: '100%' },
+  today: { borderWidth: 1, borderColor: colors.primary },
   todayText: { color: colors.accent, fontWeight: '700' },
   selectedDay: { backgroundColor: colors.primaryFill },
   selectedDayText: { color: colors.text },

@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { RoundIcon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface MessageProps {
+interface MessageProps {
   icon?: IconName;
   tone?: Tone;
   title?: string;

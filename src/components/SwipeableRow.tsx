@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 88;
+const UNREACHABLE_DRAG_OFFSET = 10_000;
 
 export interface RowControls {
   /** True from the start of a swipe. The list owns this state, because it recycles its rows. */
@@ -72,6 +73,8 @@ export function SwipeableRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      // A closed row ignores a drag to the right, which on iOS is the back gesture.
+      dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
       renderRightActions={renderDeleteAction}
       onSwipeableOpenStartDrag={onSwipeStart}
       onSwipeableWillClose={onSwipeClose}

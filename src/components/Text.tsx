@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName, type TextVariant } from '@/theme/tokens';
 
@@ -16,6 +16,8 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  // Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
+  const isScaleCapped = PixelRatio.getFontScale() > (props.maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
       {...props}
@@ -23,6 +25,7 @@ export function Text({
         typography[variant],
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
+        isScaleCapped && { lineHeight: undefined },
         style,
       ]}
     />

@@ -3,7 +3,7 @@ import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 import { colors } from '@/theme/tokens';
 
-export interface TouchableProps extends Omit<TouchableRippleProps, 'aria-label'> {
+interface TouchableProps extends Omit<TouchableRippleProps, 'aria-label'> {
   /** The accessible name. */
   label: string;
 }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useDialogWidth } from '@/components/dialogs/Dialog';
 import { PickerDialog } from '@/components/dialogs/PickerDialog';
 import { colors } from '@/theme/tokens';
 
@@ -41,6 +42,7 @@ function AndroidDateTimePicker({ value, onConfirm, onCancel }: DateTimePickerPro
 
 function IosDateTimePicker({ value, onConfirm, onCancel }: DateTimePickerProps): ReactElement {
   const { t, i18n } = useTranslation();
+  const maxWidth = useDialogWidth();
   const [selectedValue, setSelectedValue] = useState(value);
   return (
     <PickerDialog
@@ -57,7 +59,7 @@ function IosDateTimePicker({ value, onConfirm, onCancel }: DateTimePickerProps):
         locale={i18n.language === 'zh' ? 'zh-Hans' : 'en'}
         value={selectedValue}
         onValueChange={(_event, dateTime) => setSelectedValue(dateTime)}
-        style={styles.wheels}
+        style={[styles.wheels, { maxWidth }]}
       />
     </PickerDialog>
   );

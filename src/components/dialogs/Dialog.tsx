@@ -23,14 +23,18 @@ interface DialogProps extends PropsWithChildren {
   footer: ReactNode;
   /** Called by Android's back button and by a tap outside. Without it, both do nothing. */
   onDismiss?: () => void;
+  /** Keeps the dialog above the keyboard. Any other dialog closes the keyboard as it opens. */
+  hasTextInput?: boolean;
 }
 
 /** Open while it is mounted, so every opening starts with fresh state. */
-export function Dialog({ footer, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ footer, onDismiss, hasTextInput, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const width = useDialogWidth();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardState((state) =>
+    hasTextInput && state.isVisible ? state.height : 0,
+  );
   const marginBottom = Math.max(insets.bottom, keyboardHeight);
   const maxHeight = useWindowDimensions().height - insets.top - marginBottom - spacing.lg;
 

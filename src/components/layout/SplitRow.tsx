@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   start: { flexGrow: 1, flexShrink: 1 },
-  end: { maxWidth: '100%' },
+  // Yoga ignores the flexBasis of a row's only flexible child, so `end` is flexible too.
+  end: { maxWidth: '100%', flexShrink: 1 },
 });

@@ -77,6 +77,7 @@ export function DeleteAllDialog({ onCancel, onDeleted }: DeleteAllDialogProps): 
 
   return (
     <Dialog
+      hasTextInput
       onDismiss={isPending ? undefined : onCancel}
       footer={
         <ConfirmationControls
