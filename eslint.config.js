@@ -10,7 +10,17 @@ const HERMES_MESSAGE = 'Hermes does not implement this API, although Node does.'
 /** For each layer of src/, the layers that it must not import. */
 const FORBIDDEN_LAYERS = {
   hooks: ['storage', 'stores', 'services', 'components', 'navigation', 'screens'],
-  lib: ['hooks', 'storage', 'stores', 'services', 'i18n', 'theme', 'components', 'navigation', 'screens'],
+  lib: [
+    'hooks',
+    'storage',
+    'stores',
+    'services',
+    'i18n',
+    'theme',
+    'components',
+    'navigation',
+    'screens',
+  ],
   storage: ['stores', 'services', 'i18n', 'theme', 'components', 'navigation', 'screens'],
   stores: ['i18n', 'theme', 'components', 'navigation', 'screens'],
   theme: ['storage', 'stores', 'services', 'components', 'navigation', 'screens'],

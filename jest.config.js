@@ -29,7 +29,7 @@ function createScreenProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
@@ -46,7 +46,7 @@ module.exports = {
     {
       displayName: 'unit',
       testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
-      testMatch: ['<rootDir>/{src,test,plugins}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
       moduleNameMapper,
     },
     createScreenProject('ios'),

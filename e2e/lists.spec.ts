@@ -34,6 +34,18 @@ test.describe('a list of 20,000 records', () => {
     await expect(app.getRows().filter({ hasText: 'New buyer' })).toBeInViewport();
   });
 
+  test('shows an edited record after its filter is reset', async () => {
+    await app.selectSegment('Open');
+    await scrollList(5000);
+    await app.getRows().first().click();
+    await app.tapButton('Edit');
+    await app.fillFields({ Name: 'Edited buyer' });
+    await app.page.getByRole('switch', { name: 'Completed' }).click();
+    await app.tapButton('Save');
+
+    await expect(app.getRows().filter({ hasText: 'Edited buyer' })).toBeInViewport();
+  });
+
   test('does not pass a swiped row on to another record', async () => {
     await app.swipeRowLeft(app.getRows().nth(1));
 
@@ -67,7 +79,7 @@ test('holding a saved text puts it on the clipboard', async ({ page, context }) 
   await app.openApp('sample');
   await app.getHomeCard('texts').click();
 
-  await app.holdRow(app.getRows().filter({ hasText: 'Returns' }));
+  await app.longPressRow(app.getRows().filter({ hasText: 'Returns' }));
 
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

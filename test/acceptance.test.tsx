@@ -179,13 +179,13 @@ test('11. Delete all', async () => {
 });
 
 describe('12. Offline use', () => {
-  const useNetwork = jest.fn(() => {
+  const requestNetwork = jest.fn(() => {
     throw new TypeError('Network request failed');
   });
 
   beforeAll(() => {
     for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
-      Object.defineProperty(globalThis, name, { configurable: true, value: useNetwork });
+      Object.defineProperty(globalThis, name, { configurable: true, value: requestNetwork });
     }
   });
 
@@ -203,6 +203,6 @@ describe('12. Offline use', () => {
     await pressButton('Search');
 
     expect(getRowNames()).toEqual(['Li Na']);
-    expect(useNetwork).not.toHaveBeenCalled();
+    expect(requestNetwork).not.toHaveBeenCalled();
   });
 });

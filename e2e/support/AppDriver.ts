@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { en } from '@/i18n/en';
 import { zh } from '@/i18n/zh';
+import type { ListName } from '@/lib/records';
 
 export const LANGUAGES = [
   { language: 'en', locale: 'en-US', strings: en },
@@ -32,7 +33,7 @@ export class AppDriver {
     return this.page.getByRole('button').and(this.page.getByTestId('record-row'));
   }
 
-  getHomeCard(listName: 'shipments' | 'purchases' | 'texts') {
+  getHomeCard(listName: ListName) {
     return this.getButton(new RegExp(`^${this.strings[listName].title}, `));
   }
 
@@ -48,7 +49,7 @@ export class AppDriver {
     for (const [name, value] of Object.entries(values)) await this.getField(name).fill(value);
   }
 
-  async holdRow(row: Locator) {
+  async longPressRow(row: Locator) {
     await row.click({ delay: 700 });
   }
 

@@ -1,6 +1,8 @@
+import type { ListName } from '@/lib/records';
+import type { SearchFilter } from '@/lib/searchQuery';
+
 import type { AppDriver } from './AppDriver';
 
-type ListName = 'shipments' | 'purchases' | 'texts';
 type Step = (app: AppDriver) => Promise<unknown>;
 type SelectText = (strings: AppDriver['strings']) => string | RegExp;
 
@@ -36,11 +38,11 @@ const tapCalendarText =
     app.page.getByRole('dialog').getByText(text, { exact: true }).click();
 
 const swipeRow: Step = (app) => app.swipeRowLeft(app.getRows().nth(1));
-const holdRow: Step = (app) => app.holdRow(app.getRows().first());
+const longPressRow: Step = (app) => app.longPressRow(app.getRows().first());
 const toggleOverride: Step = (app) => app.page.getByRole('switch').first().click();
 const scrollToFirstSwitch: Step = (app) => app.page.getByRole('switch').first().hover();
 const scrollToLastSwitch: Step = (app) => app.page.getByRole('switch').last().hover();
-const scrollToCopy: Step = (app) => app.page.getByText(app.strings.orders.note).hover();
+const scrollToNote: Step = (app) => app.page.getByText(app.strings.orders.note).hover();
 const confirmDeleteAll: Step = (app) => app.confirmDeleteAll();
 const waitForToast: Step = (app) => app.page.getByTestId('toast').waitFor();
 const openMonthChooser: Step = (app) =>
@@ -67,7 +69,7 @@ const openForm = (listName: ListName) => [
   openList(listName),
   tapButton((strings) => strings[listName].add),
 ];
-const openFilter = (filter: 'name' | 'date' | 'quantity' | 'tag', scopeIndex = 0) => [
+const openFilter = (filter: SearchFilter, scopeIndex = 0) => [
   tapSearch,
   selectSegment(scopeIndex),
   tapButton((strings) => strings.search.filters[filter]),
@@ -111,7 +113,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'shipments-list-unreadable': ['unreadable', openList('shipments')],
   'texts-list-corrupt': ['unreadable', openList('texts')],
   'shipments-detail-overridden': ['sample', ...openDetail('shipments', 1), tapMarkCompleted],
-  'shipments-detail-extreme-end': ['extreme', ...openDetail('shipments', 1), scrollToCopy],
+  'shipments-detail-extreme-end': ['extreme', ...openDetail('shipments', 1), scrollToNote],
   'shipments-detail-missing': [
     'sample',
     openList('shipments'),
@@ -193,8 +195,8 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     waitForToast,
   ],
   'toast-address-copied': ['sample', ...openDetail('shipments'), tapCopyAddress, waitForToast],
-  'toast-text-copied': ['sample', openList('texts'), holdRow, waitForToast],
-  'toast-copy-failed': ['write-failure', openList('texts'), holdRow, waitForToast],
+  'toast-text-copied': ['sample', openList('texts'), longPressRow, waitForToast],
+  'toast-copy-failed': ['write-failure', openList('texts'), longPressRow, waitForToast],
   'toast-deleted': ['sample', ...openDetail('texts'), tapDelete, tapDelete, waitForToast],
   'toast-delete-failed': [
     'write-failure',

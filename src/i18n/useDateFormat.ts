@@ -10,7 +10,7 @@ type Instant = string | number | Date;
 type FormatName = keyof Translations['dates']['formats'];
 type DayFormatName = 'day' | 'shortDay';
 
-export interface DateFormat {
+interface DateFormat {
   /** Converts to a dayjs value in the chosen language. */
   localize(instant: Instant): Dayjs;
   formatAs(instant: Instant, formatName: FormatName): string;

@@ -60,6 +60,10 @@ describe('suggestLabels', () => {
     expect(suggestLabels(labels, 'teapot')).toEqual(['Teapot']);
   });
 
+  it('offers at most six labels', () => {
+    expect(suggestLabels(rankLabels([...'abcdefgh']), '')).toEqual([...'abcdef']);
+  });
+
   it('finds a rarely used label among many', () => {
     const commonValues = Array.from({ length: 100 }, (_, index) => `Courier ${index % 50}`);
 

@@ -8,8 +8,6 @@ import {
   sumOrders,
 } from './orders';
 
-declare function setTimeZone(name: string): void;
-
 describe('groupByStatus', () => {
   it.each([
     ['shipments', buildShipment({ completed: false }), buildShipment({ completed: true })],

@@ -10,10 +10,10 @@ export type Order = Shipment | Purchase;
 export type OrderListName = 'shipments' | 'purchases';
 
 /** `closed` is a completed shipment or a received purchase. */
-export type OrderStatus = 'open' | 'closed';
+type OrderStatus = 'open' | 'closed';
 export type StatusFilter = 'all' | OrderStatus;
 
-export interface OrderTotals {
+interface OrderTotals {
   count: number;
   totalCents: Cents;
 }

@@ -25,6 +25,7 @@ describe('the shipment schema', () => {
     ['a missing ID', { cid: undefined }],
     ['an ID that is not a UUID', { cid: '42' }],
     ['an empty name', { name: '' }],
+    ['a blank name', { name: ' \u200B' }],
     ['a name of 51 code points', { name: 'a'.repeat(51) }],
     ['a null note', { note: null }],
     ['a phone with letters', { phone: 'call me' }],

@@ -5,8 +5,6 @@ import type { LedgerRecord, ListName } from './records';
 import { searchRecords } from './search';
 import type { SearchQuery } from './searchQuery';
 
-declare function setTimeZone(name: string): void;
-
 const PARAMETERS = { seed: 1, numRuns: 300 };
 
 /** Each character of the generated texts, with the form in which it is compared. */
@@ -32,7 +30,9 @@ const dayArbitrary = fc.constantFrom(
 /** A whole UTC hour or the millisecond before it, so that local midnights occur often. */
 const timeArbitrary = fc
   .tuple(dayArbitrary, fc.nat(23), fc.nat(1))
-  .map(([day, hour, lag]) => new Date(Date.parse(day) + hour * 3_600_000 - lag).toISOString());
+  .map(([day, hour, offsetMs]) =>
+    new Date(Date.parse(day) + hour * 3_600_000 - offsetMs).toISOString(),
+  );
 
 const rowsArbitrary = fc.array(
   fc.record({

@@ -4,8 +4,6 @@ import type { LedgerRecord } from './records';
 import { searchRecords } from './search';
 import { createSearchDraft, validateSearchDraft, type SearchDraft } from './searchQuery';
 
-declare function setTimeZone(name: string): void;
-
 function runSearch<Item extends LedgerRecord>(records: Item[], fields: Partial<SearchDraft>) {
   const { query } = validateSearchDraft({ ...createSearchDraft('shipments'), ...fields });
   return searchRecords(records, query!);

@@ -2,7 +2,7 @@ import {
   changeScope,
   createSearchDraft,
   FILTERS_BY_SCOPE,
-  orderDateRange,
+  normalizeDateRange,
   validateSearchDraft,
   type SearchDraft,
 } from './searchQuery';
@@ -44,11 +44,11 @@ describe('changeScope', () => {
   });
 });
 
-describe('orderDateRange', () => {
+describe('normalizeDateRange', () => {
   it('swaps a From that is later than To', () => {
     const draft = buildDraft({ dateFrom: MARCH_10, dateTo: MARCH_1 });
 
-    expect(orderDateRange(draft)).toMatchObject({ dateFrom: MARCH_1, dateTo: MARCH_10 });
+    expect(normalizeDateRange(draft)).toMatchObject({ dateFrom: MARCH_1, dateTo: MARCH_10 });
   });
 
   it.each([
@@ -56,7 +56,10 @@ describe('orderDateRange', () => {
     [MARCH_10, null],
     [null, MARCH_1],
   ])('keeps the range from %j to %j', (dateFrom, dateTo) => {
-    expect(orderDateRange(buildDraft({ dateFrom, dateTo }))).toMatchObject({ dateFrom, dateTo });
+    expect(normalizeDateRange(buildDraft({ dateFrom, dateTo }))).toMatchObject({
+      dateFrom,
+      dateTo,
+    });
   });
 });
 

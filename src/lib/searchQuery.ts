@@ -28,7 +28,7 @@ export interface SearchDraft extends Omit<SearchQuery, 'qtyMin' | 'qtyMax'> {
   qtyMax: string;
 }
 
-export interface SearchValidation {
+interface SearchValidation {
   /** Null while the draft has no filter, no value or an error. */
   query: SearchQuery | null;
   qtyMinError?: InputError;
@@ -46,7 +46,7 @@ export function changeScope(draft: SearchDraft, scope: ListName): SearchDraft {
 }
 
 /** Swaps the ends of a date range whose start is later than its end. */
-export function orderDateRange(draft: SearchDraft): SearchDraft {
+export function normalizeDateRange(draft: SearchDraft): SearchDraft {
   const { dateFrom, dateTo } = draft;
   const isReversed = dateFrom !== null && dateTo !== null && dateFrom > dateTo;
   return isReversed ? { ...draft, dateFrom: dateTo, dateTo: dateFrom } : draft;
@@ -72,7 +72,7 @@ function validateQuantityRange(draft: SearchDraft): SearchValidation {
 }
 
 export function validateSearchDraft(draft: SearchDraft): SearchValidation {
-  const query = { ...orderDateRange(draft), qtyMin: null, qtyMax: null };
+  const query = { ...normalizeDateRange(draft), qtyMin: null, qtyMax: null };
   switch (draft.filter) {
     case null:
       return { query: null };

@@ -51,9 +51,7 @@ export function splitNonBlankLines(text: string): string[] {
 /** Returns the first non-blank lines, cut to a length that is cheap to lay out and to speak. */
 export function createPreview(text: string, lineCount: number): string {
   const lines = splitNonBlankLines(text).slice(0, lineCount).join('\n');
-  return Array.from(lines.slice(0, 2 * MAX_PREVIEW_LENGTH))
-    .slice(0, MAX_PREVIEW_LENGTH)
-    .join('');
+  return Array.from(lines).slice(0, MAX_PREVIEW_LENGTH).join('');
 }
 
 export interface TextRules {

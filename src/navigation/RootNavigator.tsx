@@ -24,7 +24,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="ShipmentList" component={ShipmentListScreen} />

@@ -1,4 +1,4 @@
-export type StorageErrorCode =
+type StorageErrorCode =
   'writeFailed' | 'listFull' | 'listUnreadable' | 'recordMissing' | 'updateRequired';
 
 /** A mutation that was not stored. */

@@ -156,14 +156,14 @@ describe('Delete all', () => {
 });
 
 describe('Delete all with invalid, corrupt and unreadable lists', () => {
-  async function createDamagedStore() {
+  async function createCorruptStore() {
     const storage = new MemoryStorage({ ...RECORDS, shipments: [{ cid: 7 }], purchases: '[{' });
     storage.failOperation('get', 'texts');
     return { storage, store: await loadStore(storage) };
   }
 
   it('removes their stored values', async () => {
-    const { storage, store } = await createDamagedStore();
+    const { storage, store } = await createCorruptStore();
 
     await store.actions.deleteAllRecords();
 
@@ -171,7 +171,7 @@ describe('Delete all with invalid, corrupt and unreadable lists', () => {
   });
 
   it('resets the invalid counts and the load failures', async () => {
-    const { store } = await createDamagedStore();
+    const { store } = await createCorruptStore();
     const emptyList = { records: [], invalidEntries: [], loadFailure: null };
 
     await store.actions.deleteAllRecords();
@@ -186,7 +186,7 @@ describe('Delete all with invalid, corrupt and unreadable lists', () => {
   it.each(['shipments', 'purchases', 'texts'] as const)(
     'lets the next save start the %s afresh',
     async (listName) => {
-      const { storage, store } = await createDamagedStore();
+      const { storage, store } = await createCorruptStore();
       await store.actions.deleteAllRecords();
 
       await store.actions.addRecord(listName, RECORDS[listName][1]);

@@ -33,7 +33,10 @@ export interface LedgerState {
   lists: Lists;
 }
 
-/** A mutation changes the state only after its write succeeds, or rejects with `StorageError`. */
+/**
+ * A mutation changes the state only after its write succeeds. Otherwise it rejects with
+ * `StorageError`, or with `ZodError` if its fields are invalid.
+ */
 export interface LedgerActions {
   loadLedger(): Promise<void>;
   /** Resolves to the ID of the new record. */

@@ -158,10 +158,10 @@ describe('after Delete all with a search still open', () => {
 });
 
 describe('Delete all with damaged data', () => {
-  const DAMAGED_LISTS = { shipments: '{', texts: [{ wid: 1 }] };
+  const CORRUPT_LISTS = { shipments: '{', texts: [{ wid: 1 }] };
 
   it('says that the unreadable data is erased too', async () => {
-    await renderApp(DAMAGED_LISTS);
+    await renderApp(CORRUPT_LISTS);
 
     await pressButton('Go to Settings', 'Delete all data');
 
@@ -169,7 +169,7 @@ describe('Delete all with damaged data', () => {
   });
 
   it('clears the data and the Home notice although every count is 0', async () => {
-    const { storage } = await renderApp(DAMAGED_LISTS);
+    const { storage } = await renderApp(CORRUPT_LISTS);
 
     await pressButton('Go to Settings');
     await confirmDeleteAll();

@@ -54,13 +54,21 @@ describe('validation', () => {
     expect(getFieldError('Name')).toBeNull();
   });
 
-  it('stores nothing and focuses the first error on Save', async () => {
+  it('stores nothing while a field has an error', async () => {
     const { storage } = await openShipmentForm();
+
+    await fillFields({ Name: 'Li Wei', Quantity: '0' });
+    await pressButton('Save');
+
+    expect(storage.readJson('shipments')).toBeNull();
+  });
+
+  it('focuses the first error on Save', async () => {
+    await openShipmentForm();
 
     await fillFields({ Name: 'Li Wei', Quantity: '0', Phone: '1234', 'Shipping fee': 'abc' });
     await pressButton('Save');
 
-    expect(storage.readJson('shipments')).toBeNull();
     expect(getFocusedFieldLabel()).toBe('Phone');
   });
 

@@ -139,6 +139,12 @@ describe('search results', () => {
     ]);
   });
 
+  it('stay when the selected scope is tapped again', async () => {
+    await selectRadio('Shipments');
+
+    expect(getRowNames()).toEqual(['Li Wei', 'Li Na']);
+  });
+
   it('are hidden when the query changes', async () => {
     await fillFields({ [NAME_FIELD]: 'lix' });
 

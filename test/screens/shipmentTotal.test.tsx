@@ -61,10 +61,15 @@ describe('the total of a new shipment', () => {
       expect(screen.getByRole('alert', { name: OVERFLOW_ERROR })).toBeOnTheScreen();
     });
 
-    it('makes Save store nothing and focus the unit price', async () => {
+    it('makes Save store nothing', async () => {
       await pressButton('Save');
 
       expect(storage.readJson('shipments')).toBeNull();
+    });
+
+    it('makes Save focus the unit price', async () => {
+      await pressButton('Save');
+
       expect(getFocusedFieldLabel()).toBe('Unit price');
     });
 
@@ -93,11 +98,17 @@ describe('the total of a new shipment', () => {
       ]);
     });
 
-    it('shows an error and takes the focus when it is not an amount', async () => {
+    it('shows an error when it is not an amount', async () => {
       await fillFields({ Total: 'abc' });
       await pressButton('Save');
 
       expect(getFieldError('Total')).toBe('Enter an amount, such as 12.50.');
+    });
+
+    it('takes the focus on Save when it is not an amount', async () => {
+      await fillFields({ Total: 'abc' });
+      await pressButton('Save');
+
       expect(getFocusedFieldLabel()).toBe('Total');
     });
 

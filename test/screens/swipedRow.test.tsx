@@ -1,9 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import { describeOnPlatform, pressAndroidBack } from '@test/support/device';
 import { buildSavedText, buildShipment } from '@test/support/factories';
 import { renderApp } from '@test/support/renderApp';
-import { getTitle, queryButton } from '@test/support/screenQueries';
+import { getRow, getTitle, queryButton } from '@test/support/screenQueries';
 import {
   fillFields,
   pressButton,
@@ -50,9 +48,8 @@ describe('a swiped row', () => {
 
   it('closes when another row is swiped', async () => {
     await swipeRow('Li Wei');
-    await pressButton('Delete');
 
-    expect(screen.getByText('Li Wei')).toBeOnTheScreen();
+    expect(getRow('Target')).toBeEnabled();
   });
 
   it('does not pass its open state to the row that replaces it', async () => {

@@ -77,3 +77,7 @@ export function getToastText(): string | null {
   const toast = screen.queryByTestId('toast');
   return toast && within(toast).getByText(/./).props.children;
 }
+
+export function expectTextsShown(texts: string[]): void {
+  expect(texts.filter((text) => screen.queryAllByText(text).length === 0)).toEqual([]);
+}

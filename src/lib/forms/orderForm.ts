@@ -1,7 +1,7 @@
 import { formatMoneyInput, type Cents } from '../money';
 import type { Order } from '../orders';
 
-export type OrderFormValues = Record<
+type OrderFormValues = Record<
   'time' | 'quantity' | 'shippingFee' | 'deliveryMethod' | 'note',
   string
 >;

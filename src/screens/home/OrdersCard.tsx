@@ -16,12 +16,12 @@ import { HomeCard } from './HomeCard';
 export function OrdersCard({ listName }: { listName: OrderListName }): ReactElement {
   const { t } = useTranslation();
   const { records } = useList(listName);
-  const open = useMemo(() => sumOrders(groupByStatus(records).open), [records]);
+  const openTotals = useMemo(() => sumOrders(groupByStatus(records).open), [records]);
 
   const isOnGradient = listName === 'shipments';
-  const openCount = t(`${listName}.openCount`, { value: open.count });
+  const openCount = t(`${listName}.openCount`, { value: openTotals.count });
   const totalLabel = t(`${listName}.openTotal`);
-  const total = formatMoney(open.totalCents);
+  const total = formatMoney(openTotals.totalCents);
 
   return (
     <HomeCard
@@ -31,7 +31,7 @@ export function OrdersCard({ listName }: { listName: OrderListName }): ReactElem
     >
       <View style={styles.footer}>
         <Badge
-          {...STATUS_APPEARANCE[open.count > 0 ? 'open' : 'closed']}
+          {...STATUS_APPEARANCE[openTotals.count > 0 ? 'open' : 'closed']}
           label={openCount}
           isOnGradient={isOnGradient}
         />

@@ -13,6 +13,11 @@ export interface ListScrollingOptions {
   onShowAll: () => void;
 }
 
+function isIndexVisible(list: FlashListRef<ListItem>, index: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return index >= startIndex && index <= endIndex;
+}
+
 /**
  * Returns the ref for a list that starts at the top under each filter and shows the record that a
  * form has just saved, calling `onShowAll` first if the filter hides that record.
@@ -25,6 +30,7 @@ export function useListScrolling({
 }: ListScrollingOptions): RefObject<FlashListRef<ListItem> | null> {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const handledSaveRef = useRef(lastSave);
+  const hiddenSaveRef = useRef<LastSave>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -33,14 +39,17 @@ export function useListScrolling({
   useEffect(() => {
     if (!lastSave || lastSave === handledSaveRef.current) return;
     const index = items.findIndex((item) => getItemKey(item) === lastSave.id);
-    // This effect runs again with the unfiltered items.
-    if (index === -1) return onShowAll();
+    if (index === -1) {
+      // This effect runs again with the unfiltered items.
+      hiddenSaveRef.current = lastSave;
+      onShowAll();
+      return;
+    }
 
     handledSaveRef.current = lastSave;
     const list = listRef.current;
-    if (!list) return;
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (endIndex >= 0 && (index < startIndex || index > endIndex)) {
+    // After a filter reset, the visible range still describes the previous items.
+    if (list && (lastSave === hiddenSaveRef.current || !isIndexVisible(list, index))) {
       void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     }
   }, [items, lastSave, onShowAll]);

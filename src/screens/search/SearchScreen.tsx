@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { shallow } from 'zustand/shallow';
 
 import { GroupHeader } from '@/components/layout/GroupHeader';
 import { Screen } from '@/components/layout/Screen';
@@ -11,7 +12,7 @@ import type { LedgerRecord, ListName } from '@/lib/records';
 import { searchRecords } from '@/lib/search';
 import {
   createSearchDraft,
-  orderDateRange,
+  normalizeDateRange,
   validateSearchDraft,
   type SearchDraft,
   type SearchQuery,
@@ -60,13 +61,14 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
 
   /** Hides the results instead of searching again, so a keystroke never scans the records. */
   function editDraft(nextDraft: SearchDraft): void {
+    if (shallow(nextDraft, draft)) return;
     setDraft(nextDraft);
     setSubmittedQuery(null);
   }
 
   function submitSearch(): void {
     Keyboard.dismiss();
-    setDraft(orderDateRange(draft));
+    setDraft(normalizeDateRange(draft));
     setSubmittedQuery(validateSearchDraft(draft).query);
   }
 

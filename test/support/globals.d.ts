@@ -1,0 +1,2 @@
+/** Provided by TimeZoneEnvironment. */
+declare function setTimeZone(name: string): void;
