@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -47,7 +47,13 @@ export function Button({
       <View style={styles.content}>
         {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
         {icon && !isBusy && <Icon name={icon} size={18} color={colors[content]} />}
-        <Text variant="bodyStrong" color={content} isCentered style={styles.label}>
+        <Text
+          variant="bodyStrong"
+          color={content}
+          isCentered
+          maxFontSizeMultiplier={maxFontScales.control}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

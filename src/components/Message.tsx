@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type Tone } from '@/theme/tokens';
+import { maxFontScales, spacing, type Tone } from '@/theme/tokens';
 
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { RoundIcon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** The window height, divided by the font scale, below which the icon would displace text. */
+const MIN_SCALED_HEIGHT_FOR_ICON = 480;
 
 interface MessageProps {
   icon?: IconName;
@@ -17,15 +20,21 @@ interface MessageProps {
 
 /** A round icon above a centered title and explanation. */
 export function Message({ icon, tone, title, message }: MessageProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.message}>
-      {icon && (
+      {icon && height / fontScale >= MIN_SCALED_HEIGHT_FOR_ICON && (
         <View style={styles.icon}>
           <RoundIcon name={icon} tone={tone} diameter={68} />
         </View>
       )}
       {title !== undefined && (
-        <Text variant="title" role="heading" isCentered>
+        <Text
+          variant="title"
+          role="heading"
+          isCentered
+          maxFontSizeMultiplier={maxFontScales.control}
+        >
           {title}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme/tokens';
 
 import { CARD_SURFACE } from './Card';
 import { Text } from './Text';
@@ -9,8 +9,6 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 2;
 const MIN_SEGMENT_WIDTH = 88;
-/** A list's filter never scrolls away, so its text grows less than the content's. */
-const MAX_FONT_SCALE = 1.3;
 
 interface SegmentedControlProps<Value> {
   values: readonly Value[];
@@ -25,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   getLabel,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
-  const flexBasis = MIN_SEGMENT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : MIN_SEGMENT_WIDTH;
   return (
     <View role="radiogroup" style={styles.track}>
       {values.map((value) => {
@@ -43,7 +41,7 @@ export function SegmentedControl<Value extends string>({
               variant="smallStrong"
               color={isSelected ? 'text' : 'textMuted'}
               isCentered
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.chrome}
             >
               {getLabel(value)}
             </Text>

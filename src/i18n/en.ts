@@ -247,7 +247,7 @@ export const en = {
     amountTooLarge: 'The maximum is {{maxAmount}}.',
     totalTooLarge: 'The total cannot exceed {{maxAmount}}. Lower the price or the quantity.',
     quantityInvalid: 'Enter a whole number from {{min, integer}} to {{max, integer}}.',
-    phoneInvalid: 'Use {{minLength}} to {{maxLength}} characters: digits, spaces, + or -.',
+    phoneInvalid: 'Use {{minLength}} to {{maxLength}} characters: digits, spaces, + or - signs.',
     boundInvalid: 'Enter a whole number.',
     boundsReversed: 'The minimum cannot be more than the maximum.',
   },

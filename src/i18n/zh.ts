@@ -242,7 +242,7 @@ export const zh: Translations = {
     amountTooLarge: '金额最多为 {{maxAmount}}。',
     totalTooLarge: '总价不能超过 {{maxAmount}}，请调低单价或数量。',
     quantityInvalid: '请输入 {{min, integer}} 到 {{max, integer}} 的整数。',
-    phoneInvalid: '电话为 {{minLength}} 到 {{maxLength}} 位，只能用数字、空格、+ 或 -。',
+    phoneInvalid: '电话为 {{minLength}} 到 {{maxLength}} 位，只能用数字、空格、加号或短横线。',
     boundInvalid: '请输入整数。',
     boundsReversed: '最少数量不能大于最多数量。',
   },

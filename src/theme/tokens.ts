@@ -68,6 +68,14 @@ export const sizes = {
   bottomActions: 80,
 } as const;
 
+/** How far the system font size may scale text that competes with the content for space. */
+export const maxFontScales = {
+  /** Headers and filters, which never scroll away. */
+  chrome: 1.3,
+  /** Buttons, fields and large titles. Paper's inputs have the same limit. */
+  control: 1.5,
+} as const;
+
 export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },

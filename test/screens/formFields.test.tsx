@@ -21,7 +21,7 @@ describe('validation', () => {
 
   it.each([
     ['Name', '\u3000 ', 'Enter the buyer’s name.'],
-    ['Phone', 'call me', 'Use 5 to 20 characters: digits, spaces, + or -.'],
+    ['Phone', 'call me', 'Use 5 to 20 characters: digits, spaces, + or - signs.'],
     ['Unit price', '2,480', 'The comma is ambiguous. Write 2480 or 2.48.'],
     ['Unit price', '100000000', 'The maximum is 99,999,999.99.'],
     ['Quantity', '0', 'Enter a whole number from 1 to 1,000,000.'],

@@ -82,6 +82,16 @@ describe('the total of a new shipment', () => {
     });
   });
 
+  it('is not saved as zero when the override starts without a calculated total', async () => {
+    await fillFields({ 'Unit price': '2,480' });
+    await toggleSwitch(OVERRIDE_SWITCH);
+    await fillFields({ 'Unit price': '2480' });
+
+    await pressButton('Save');
+
+    expect(storage.readJson('shipments')).toBeNull();
+  });
+
   describe('with the override on', () => {
     beforeEach(() => toggleSwitch(OVERRIDE_SWITCH));
 

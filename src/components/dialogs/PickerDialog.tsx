@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { maxFontScales } from '@/theme/tokens';
+
 import type { ButtonProps } from '../Button';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
@@ -32,7 +34,7 @@ export function PickerDialog({
         />
       }
     >
-      <Text variant="title" role="heading">
+      <Text variant="title" role="heading" maxFontSizeMultiplier={maxFontScales.chrome}>
         {title}
       </Text>
       {children}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -28,7 +28,11 @@ export function PickerField({
     <View style={styles.field}>
       <Touchable label={`${label}, ${text}`} onPress={onPress} style={styles.button}>
         <View style={styles.content}>
-          <Text color={isPlaceholder ? 'textMuted' : 'text'} style={styles.text}>
+          <Text
+            color={isPlaceholder ? 'textMuted' : 'text'}
+            maxFontSizeMultiplier={maxFontScales.control}
+            style={styles.text}
+          >
             {text}
           </Text>
           <View style={styles.icon}>
@@ -45,7 +49,7 @@ export function PickerField({
         variant="caption"
         color="textMuted"
         aria-hidden
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontScales.control}
         style={styles.label}
       >
         {label}

@@ -1,10 +1,19 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput as NativeTextInput,
+} from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { colors, radii } from '@/theme/tokens';
 
+import { Text } from '../Text';
 import { FieldMessage } from './FieldMessage';
+
+/** Paper clips its floating label 6 points above the label's center. */
+const MAX_FLOATING_LABEL_SCALE = 1.1;
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -29,11 +38,18 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const isLabelFloating = useWindowDimensions().fontScale <= MAX_FLOATING_LABEL_SCALE;
+  const labelText = isRequired ? `${label} *` : label;
   return (
     <View>
+      {!isLabelFloating && (
+        <Text variant="caption" color={error ? 'error' : 'textMuted'} aria-hidden>
+          {labelText}
+        </Text>
+      )}
       <TextInput
         mode="outlined"
-        label={isRequired ? `${label} *` : label}
+        label={isLabelFloating ? labelText : undefined}
         aria-label={label}
         accessibilityHint={error ?? hint}
         error={error !== undefined}

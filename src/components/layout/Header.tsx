@@ -2,13 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/theme/tokens';
+import { colors, maxFontScales, spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-
-/** The header never scrolls away, so its text grows less than the content's. */
-const MAX_FONT_SCALE = 1.3;
 
 export interface HeaderProps extends PropsWithChildren {
   title: string;
@@ -35,11 +32,11 @@ export function Header({
         onPress={onExit}
       />
       <View style={styles.titles}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={maxFontScales.chrome}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.chrome}>
             {subtitle}
           </Text>
         )}

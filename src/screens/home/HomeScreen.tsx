@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/useToday';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLedger } from '@/stores/ledgerContext';
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/theme/tokens';
 
 import { LoadingCards } from './LoadingCards';
 import { LoadNotice } from './LoadNotice';
@@ -30,7 +30,7 @@ export function HomeScreen(): ReactElement {
     <ScrollScreen>
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <Text variant="headline" role="heading" maxFontSizeMultiplier={1.5}>
+          <Text variant="headline" role="heading" maxFontSizeMultiplier={maxFontScales.control}>
             {t('appName')}
           </Text>
           <Text variant="small" color="textMuted">

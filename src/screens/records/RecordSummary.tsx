@@ -20,7 +20,11 @@ function OrderSummary({ order }: { order: Order }): ReactElement {
     <>
       <SplitRow
         minStartWidth={140}
-        start={<Text variant="bodyStrong">{getCounterpartyName(order)}</Text>}
+        start={
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {getCounterpartyName(order)}
+          </Text>
+        }
         end={<Figure>{formatMoney(order.totalCents)}</Figure>}
       />
       <Text variant="caption" color="textMuted">

@@ -50,7 +50,9 @@ export function useListScrolling({
     const list = listRef.current;
     // After a filter reset, the visible range still describes the previous items.
     if (list && (lastSave === hiddenSaveRef.current || !isIndexVisible(list, index))) {
-      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      // scrollToIndex stops short of the bottom padding that clears the add button.
+      if (index === items.length - 1) list.scrollToEnd({ animated: false });
+      else void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     }
   }, [items, lastSave, onShowAll]);
 

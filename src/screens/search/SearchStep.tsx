@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, maxFontScales, radii, spacing } from '@/theme/tokens';
 
 interface SearchStepProps extends PropsWithChildren {
   stepNumber: number;
@@ -14,7 +14,7 @@ export function SearchStep({ stepNumber, title, children }: SearchStepProps): Re
     <View style={styles.step}>
       <View accessible role="heading" style={styles.heading}>
         <View style={styles.number}>
-          <Text variant="badge" color="accent" maxFontSizeMultiplier={1.3}>
+          <Text variant="badge" color="accent" maxFontSizeMultiplier={maxFontScales.chrome}>
             {stepNumber}
           </Text>
         </View>

@@ -23,7 +23,7 @@ function RecordCount({ listName }: { listName: ListName }): ReactElement {
   return (
     <View accessible aria-label={`${title}, ${count}`}>
       <SplitRow
-        minStartWidth={120}
+        minStartWidth={100}
         start={
           <View style={styles.title}>
             <Icon name={LIST_ICONS[listName]} />

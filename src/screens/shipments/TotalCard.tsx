@@ -73,9 +73,10 @@ export function TotalCard(): ReactElement {
   const totalText = totalCents === undefined ? NO_TOTAL : formatMoney(totalCents);
 
   function setOverridden(isOn: boolean): void {
-    const initialTotal = isOn && totalCents !== undefined ? formatMoneyInput(totalCents) : '';
+    // Without a calculated total, the dash is an error to correct; a blank would save as zero.
+    const initialTotal = totalCents === undefined ? NO_TOTAL : formatMoneyInput(totalCents);
     setValue('totalOverridden', isOn, { shouldDirty: true });
-    setValue('total', initialTotal, { shouldDirty: true, shouldValidate: true });
+    setValue('total', isOn ? initialTotal : '', { shouldDirty: true, shouldValidate: true });
   }
 
   return (
