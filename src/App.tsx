@@ -12,6 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { DialogHost } from '@/components/dialogs/DialogHost';
+import { DialogStateProvider } from '@/components/dialogs/dialogState';
 import { ICON_FONT } from '@/components/Icon';
 import { ToastProvider } from '@/components/Toast';
 import { TodayProvider } from '@/hooks/useToday';
@@ -55,11 +56,13 @@ export function App({ services }: { services: Services }): ReactElement {
               <I18nextProvider i18n={i18n}>
                 <PaperProvider theme={paperTheme}>
                   <TodayProvider>
-                    <ToastProvider>
-                      <ErrorBoundary FallbackComponent={CrashScreen}>
-                        <DialogHost>{isFontSettled && <RootNavigator />}</DialogHost>
-                      </ErrorBoundary>
-                    </ToastProvider>
+                    <DialogStateProvider>
+                      <ToastProvider>
+                        <ErrorBoundary FallbackComponent={CrashScreen}>
+                          <DialogHost>{isFontSettled && <RootNavigator />}</DialogHost>
+                        </ErrorBoundary>
+                      </ToastProvider>
+                    </DialogStateProvider>
                   </TodayProvider>
                 </PaperProvider>
               </I18nextProvider>

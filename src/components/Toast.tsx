@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
+import { useIsDialogOpen } from './dialogs/dialogState';
 import { RoundIcon } from './Icon';
 import { Text } from './Text';
 
@@ -39,6 +40,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     if (type === 'success') void impactAsync(ImpactFeedbackStyle.Light);
   }, []);
 
+  // A toast clears the dialog's buttons, or else the screen's footer or FAB.
+  const bottomMargin = useIsDialogOpen() ? 0 : sizes.bottomActions;
   const hideToast = (): void => setIsVisible(false);
   const { icon, durationMs } = TOAST_TYPES[toast.type];
   return (
@@ -46,7 +49,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
-        style={[styles.container, { bottom: insets.bottom + sizes.bottomActions }]}
+        style={[styles.container, { bottom: insets.bottom + bottomMargin }]}
       >
         <Snackbar
           // A new key restarts the timeout when one toast replaces another.

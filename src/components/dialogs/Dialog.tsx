@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/theme/tokens';
 
 import { CARD_SURFACE } from '../Card';
-import { useDialogRegistration } from './DialogHost';
+import { useDialogRegistration } from './dialogState';
 
 const MAX_DIALOG_WIDTH = 400;
 const FADE_IN = FadeIn.duration(150);

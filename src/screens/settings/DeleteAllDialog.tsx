@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Dialog } from '@/components/dialogs/Dialog';
 import { DialogActions } from '@/components/dialogs/DialogActions';
@@ -66,6 +67,7 @@ export function DeleteAllDialog({ onCancel, onDeleted }: DeleteAllDialogProps): 
 
   const confirmDeleteAll = (): Promise<void> =>
     runMutation(async () => {
+      Keyboard.dismiss();
       await deleteAllRecords();
       showToast('success', t('settings.allDeleted'));
       onDeleted();
