@@ -7,6 +7,7 @@ test.describe('a list of 20,000 records', () => {
 
   test.beforeEach(async ({ page }) => {
     app = new AppDriver(page);
+    await app.setFixedDay();
     await app.openApp('large');
     await app.getHomeCard('shipments').click();
   });

@@ -16,6 +16,11 @@ export class AppDriver {
     readonly strings = en,
   ) {}
 
+  /** Keeps day groups and calendars independent of when a test runs. */
+  async setFixedDay() {
+    await this.page.clock.setSystemTime(new Date('2027-01-10T15:00:00+08:00'));
+  }
+
   async openApp(scenario?: string) {
     await this.page.goto(scenario ? `/?scenario=${scenario}` : '/');
     await expect(this.page.getByRole('heading', { name: this.strings.appName })).toBeVisible();

@@ -209,10 +209,9 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'toast-delete-all-failed': ['write-failure', openSettings, confirmDeleteAll, waitForToast],
 };
 
-/** Opens `stateName` on a fixed day, so that its dates do not depend on when it runs. */
 export async function openScreenState(app: AppDriver, stateName: string) {
   const [scenario, ...steps] = SCREEN_STATES[stateName]!;
-  await app.page.clock.setSystemTime(new Date('2027-01-10T15:00:00+08:00'));
+  await app.setFixedDay();
   await app.openApp(scenario);
   for (const runStep of steps) await runStep(app);
 }
